@@ -1,0 +1,44 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import {AppState, BackHandler} from 'react-native';
+
+import type {Shell} from '@recado/lib/ports';
+
+import {NativeNotifier} from './specs/NativeNotifier';
+
+function onResume(listener: () => void) {
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      listener();
+    }
+  });
+  return () => subscription.remove();
+}
+
+export const shell: Shell = {
+  onResume,
+
+  onBack(listener) {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        listener();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  },
+
+  onNotificationTap(listener) {
+    function reportTap() {
+      const channel = NativeNotifier.takeTappedChannel();
+      if (channel === 'forwarded' || channel === 'sent') {
+        listener(channel);
+      }
+    }
+    reportTap();
+    // Android resumes the activity after every tap, even if it was in front.
+    return onResume(reportTap);
+  },
+
+  copyText: text => Clipboard.setString(text),
+};
