@@ -5,10 +5,10 @@
     android:viewportHeight="108">
     <!-- Scaled to stay inside the central 66 dp circle, which no launcher crops. -->
     <group
-        android:scaleX="2.2"
-        android:scaleY="2.2"
-        android:translateX="27.6"
-        android:translateY="29">
+        android:scaleX="2"
+        android:scaleY="2"
+        android:translateX="30"
+        android:translateY="31.5">
         <path
             android:fillColor="#FFFFFF"
             android:fillType="evenOdd"
