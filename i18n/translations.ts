@@ -5,9 +5,13 @@ import {createInstance, type i18n} from 'i18next';
 import en from './strings/en.json';
 import pt from './strings/pt.json';
 
+export interface Namespaces {
+  translation: typeof en;
+}
+
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: {translation: typeof en};
+    resources: Namespaces;
   }
 }
 

@@ -4,11 +4,11 @@ import type {PhoneStatus} from './phoneStatus';
 
 /** Most serious first. */
 const BLOCKERS = [
-  'setAside',
   'sms',
+  'roaming',
+  'setAside',
   'notificationAccess',
   'listener',
-  'roaming',
   'limit',
   'battery',
 ] as const;

@@ -1,0 +1,59 @@
+import {View} from 'react-native';
+
+import {makeStyles, radius, space} from '@recado/theme';
+
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props<Value> {
+  label: string;
+  options: readonly Value[];
+  labelOf(option: Value): string;
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+}
+
+export function Segmented<Value extends string>({
+  label,
+  options,
+  labelOf,
+  value,
+  onChange,
+}: Props<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map(option => (
+        <Touchable
+          key={option}
+          role="tab"
+          aria-selected={option === value}
+          label={labelOf(option)}
+          onPress={() => onChange(option)}
+          style={[styles.segment, option === value && styles.selected]}>
+          <Text
+            variant="label"
+            color={option === value ? 'text' : 'muted'}
+            centered>
+            {labelOf(option)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radius.card,
+    backgroundColor: colors.raised,
+  },
+  segment: {
+    flex: 1,
+    borderWidth: space.xs,
+    borderRadius: radius.card,
+    borderColor: colors.raised,
+  },
+  selected: {backgroundColor: colors.card},
+}));

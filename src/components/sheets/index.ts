@@ -1,0 +1,2 @@
+export {type Option, OptionList} from './OptionList';
+export {Sheet} from './Sheet';

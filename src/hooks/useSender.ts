@@ -1,0 +1,22 @@
+import {useCallback} from 'react';
+
+import {bareSender, type Sender} from '@recado/lib/rules/message';
+import type {Channel} from '@recado/lib/rules/schema';
+
+import {useAsync} from './useAsync';
+import {useServices} from './useServices';
+
+/** The sender as forwarding would see it, once Contacts has answered. */
+export function useSender(channel: Channel, from: string): Sender {
+  const {forwarder} = useServices();
+  const bare = bareSender(channel, from);
+  const identified = useAsync(
+    useCallback(
+      () => forwarder.identify(bareSender(channel, from)),
+      [forwarder, channel, from],
+    ),
+  );
+  return identified?.label === bare.label ? identified : bare;
+}
+
+export const useContactName = (number: string) => useSender('sms', number).name;
