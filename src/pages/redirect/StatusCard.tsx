@@ -1,0 +1,68 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {
+  Column,
+  Icon,
+  Row,
+  Surface,
+  Switch,
+  Text,
+} from '@recado/components/common/atoms';
+import {useAttempt} from '@recado/components/modals';
+import {useServices} from '@recado/hooks/useServices';
+import {findBlocker} from '@recado/lib/phone/blocker';
+import {tones} from '@recado/theme';
+
+import {BlockerBanner} from './BlockerBanner';
+import {useLastTextLine} from './useLastTextLine';
+
+const LOOKS = {
+  on: {tone: 'soft', icon: 'check-circle'},
+  off: {tone: 'plain', icon: 'pause-circle'},
+  blocked: {tone: 'plain', icon: 'do-not-disturb-on'},
+} as const;
+
+export const StatusCard = observer(() => {
+  const {t} = useTranslation();
+  const services = useServices();
+  const {settings, phone} = services;
+  const attempt = useAttempt();
+  const lastTextLine = useLastTextLine();
+
+  const isOn = settings.current.masterEnabled;
+  const blocker = findBlocker(services, phone);
+  const whileOn = blocker === 'sms' || blocker === 'roaming' ? 'blocked' : 'on';
+  const state = isOn ? whileOn : 'off';
+  const {tone, icon} = LOOKS[state];
+  const {ink} = tones[tone];
+
+  return (
+    <View>
+      <Surface tone={tone} style={blocker && styles.aboveBanner}>
+        <Row gap="m">
+          <Icon name={icon} color={ink} />
+          <Column gap="none" fill aria-live="polite">
+            <Text variant="strong" color={ink}>
+              {t(`status.${state}`)}
+            </Text>
+            <Text color={ink}>{lastTextLine}</Text>
+          </Column>
+          <Switch
+            label={t('status.switch')}
+            isOn={isOn}
+            onChange={masterEnabled =>
+              attempt(() => settings.update({masterEnabled}))
+            }
+          />
+        </Row>
+      </Surface>
+      {blocker && <BlockerBanner blocker={blocker} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  aboveBanner: {borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
+});
