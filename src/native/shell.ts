@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import {AppState, BackHandler} from 'react-native';
+import {AppState} from 'react-native';
 
 import type {Shell} from '@recado/lib/ports';
 
@@ -16,17 +16,6 @@ function onResume(listener: () => void) {
 
 export const shell: Shell = {
   onResume,
-
-  onBack(listener) {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        listener();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  },
 
   onNotificationTap(listener) {
     function reportTap() {

@@ -6,8 +6,6 @@ type Unsubscribe = () => void;
 export interface Shell {
   /** The app came back to the front, so the phone's settings may differ. */
   onResume(listener: () => void): Unsubscribe;
-  /** Takes the Back button. The latest listener alone gets it. */
-  onBack(listener: () => void): Unsubscribe;
   /** Also reports the tap that launched the app. */
   onNotificationTap(listener: (kind: HistoryKind) => void): Unsubscribe;
   copyText(text: string): void;
