@@ -10,12 +10,16 @@ import Share from 'react-native-share';
 import type {Files} from '@recado/lib/ports';
 
 /** Goes through a copy, because blob-util misreads `content://` addresses. */
-async function readDocument(uri: string): Promise<string> {
+async function readDocument(uri: string, size: number | null): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName: 'import.json'}],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
+    // The picker counts a copy of no bytes as a failure.
+    if (size === 0) {
+      return '';
+    }
     throw new Error(copy.copyError);
   }
   const path = decodeURIComponent(copy.localUri.replace('file://', ''));
@@ -32,7 +36,7 @@ export const files: Files = {
     try {
       // No type filter: many providers label JSON as a plain stream of bytes.
       const [{uri, size}] = await pick();
-      return {size, read: () => readDocument(uri)};
+      return {size, read: () => readDocument(uri, size)};
     } catch (error) {
       if (
         isErrorWithCode(error) &&

@@ -59,6 +59,22 @@ test('a failed copy is an error', async () => {
   await expect(file.read()).rejects.toThrow('disk full');
 });
 
+test('an empty file, which the picker cannot copy, reads as empty', async () => {
+  pick.mockResolvedValue([{uri: 'content://documents/1', size: 0}]);
+  keepLocalCopy.mockResolvedValue([{status: 'error', copyError: 'No data'}]);
+  const file = await files.pick();
+
+  expect(await file.read()).toBe('');
+});
+
+test('reads a file whose provider wrongly calls it empty', async () => {
+  pick.mockResolvedValue([{uri: 'content://documents/1', size: 0}]);
+  fs.readFile.mockResolvedValue('{}');
+  const file = await files.pick();
+
+  expect(await file.read()).toBe('{}');
+});
+
 test('a cancelled pick is no error, unlike a failed one', async () => {
   pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
   expect(await files.pick()).toBeNull();
