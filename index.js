@@ -5,7 +5,9 @@ import {createEnginePorts} from '@recado/native/enginePorts';
 
 import {name, sourceUrl} from './app.json';
 
-const engine = createEngine(createEnginePorts());
+const engine = createEngine(
+  createEnginePorts(error => engine.reporter.error(error)),
+);
 
 const handleError = ErrorUtils.getGlobalHandler();
 ErrorUtils.setGlobalHandler((error, isFatal) => {

@@ -3,24 +3,25 @@ import type {EnginePorts} from '@recado/lib/ports';
 
 import {contacts} from './contacts';
 import {device} from './device';
-import {notificationFeed, smsFeed} from './feeds';
+import {createFeeds} from './feeds';
 import {push} from './push';
 import {openStorage} from './storage';
 import {roaming, sms} from './telephony';
 import {clock, scheduler} from './time';
 
-export function createEnginePorts(): EnginePorts {
+export function createEnginePorts(
+  onFeedError: (error: Error) => void,
+): EnginePorts {
   return {
+    ...createFeeds(onFeedError),
     clock,
     contacts,
     device,
     diagnostics: createDiagnosticsQueue(openStorage('diagnostics')),
-    notificationFeed,
     push,
     roaming,
     scheduler,
     sms,
-    smsFeed,
     storage: {setup: openStorage('setup'), activity: openStorage('activity')},
   };
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type {NotificationFeed, SmsFeed} from '@recado/lib/ports';
+import type {EnginePorts} from '@recado/lib/ports';
 
 import {NativeInbox} from './specs/NativeInbox';
 
@@ -32,6 +32,7 @@ const NotificationSchema = v.object({
 function createFeed<Fields extends object>(
   name: 'sms' | 'chat',
   schema: v.GenericSchema<unknown, Fields>,
+  onError: (error: Error) => void,
 ) {
   const FileSchema = v.pipe(v.string(), v.parseJson(), schema);
 
@@ -44,6 +45,7 @@ function createFeed<Fields extends object>(
         if (parsed.success) {
           events.push({...parsed.output, id});
         } else {
+          onError(new Error(`Damaged file in the ${name} inbox`));
           damaged.push(id);
         }
       }
@@ -55,9 +57,12 @@ function createFeed<Fields extends object>(
   };
 }
 
-export const smsFeed: SmsFeed = createFeed('sms', SmsSchema);
-
-export const notificationFeed: NotificationFeed = createFeed(
-  'chat',
-  NotificationSchema,
-);
+/** `onError` hears of each damaged file before it is deleted. */
+export function createFeeds(
+  onError: (error: Error) => void,
+): Pick<EnginePorts, 'smsFeed' | 'notificationFeed'> {
+  return {
+    smsFeed: createFeed('sms', SmsSchema, onError),
+    notificationFeed: createFeed('chat', NotificationSchema, onError),
+  };
+}

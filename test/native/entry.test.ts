@@ -20,6 +20,7 @@ function start() {
     },
   }));
   const modules = {
+    RecadoInbox: {pending: jest.fn(), remove: jest.fn()},
     RecadoNotifier: {post: jest.fn()},
     RecadoScheduler: {wakeAt: jest.fn(), cancelWake: jest.fn()},
   };
@@ -102,6 +103,15 @@ test('an uncaught error is recorded before it ends the process', () => {
   expect(() => handler(error, true)).toThrow('process ended');
   expect(engine.reporter.error).toHaveBeenCalledWith(error);
   expect(defaultHandler).toHaveBeenCalledWith(error, true);
+});
+
+test('a damaged inbox file is recorded', async () => {
+  const {engine, modules, ports} = start();
+  modules.RecadoInbox.pending.mockResolvedValue([{id: 'a', json: ''}]);
+
+  await ports.smsFeed.pending();
+
+  expect(engine.reporter.error).toHaveBeenCalledTimes(1);
 });
 
 test('each storage area is a file of its own that survives a bad checksum', () => {

@@ -1,4 +1,4 @@
-import {notificationFeed, smsFeed} from '@recado/native/feeds';
+import {createFeeds} from '@recado/native/feeds';
 import {NativeInbox} from '@recado/native/specs/NativeInbox';
 
 import {captures, kotlin} from '../android/project';
@@ -20,6 +20,9 @@ const CHAT = {
   messages: [ENTRY],
 };
 
+const onError = jest.fn();
+const {notificationFeed, smsFeed} = createFeeds(onError);
+
 const file = (id, event) => ({id, json: JSON.stringify(event)});
 
 beforeEach(() => jest.resetAllMocks());
@@ -36,6 +39,7 @@ test.each([
     const [[asked]] = NativeInbox.pending.mock.calls;
     expect(kotlin['inbox/Inbox']).toContain(`const val ${name} = "${asked}"`);
     expect(NativeInbox.remove).not.toHaveBeenCalled();
+    expect(onError).not.toHaveBeenCalled();
 
     await feed.acknowledge('a');
     expect(NativeInbox.remove).toHaveBeenCalledWith('a');
@@ -53,7 +57,7 @@ test.each([
 });
 
 test.each(['', '{"from":"Ba', 'null', '{"body":7}'])(
-  'the damaged file %j is removed, and the others get through',
+  'the damaged file %j is reported and removed, and the others get through',
   async json => {
     NativeInbox.pending.mockResolvedValue([
       file('a', SMS),
@@ -66,6 +70,7 @@ test.each(['', '{"from":"Ba', 'null', '{"body":7}'])(
       'c',
     ]);
     expect(NativeInbox.remove.mock.calls).toEqual([['b']]);
+    expect(onError).toHaveBeenCalledTimes(1);
   },
 );
 
