@@ -8,6 +8,9 @@ import {MINUTE} from './time/durations';
 /** How soon a pass in which something failed is tried again. */
 const RECOVERY_DELAY = 5 * MINUTE;
 
+/** An instant, unless there is nothing to wait for or the step failed. */
+type Deadline = number | null | void;
+
 interface Workers {
   core: Core;
   outbox: Outbox;
@@ -72,28 +75,32 @@ async function runPass(
   const heldUntil = await drainInbox(ports, forwarder, onError).catch(onError);
   step(() => runner.queueDue());
   const plan = step(() => outbox.plan());
-  const deadlines = [
-    heldUntil,
-    step(() => runner.deadline()),
-    plan?.deadline,
-  ].filter(deadline => typeof deadline === 'number');
+  const nextRun = step(() => runner.deadline());
+  const arm = (outboxDeadline: Deadline) => {
+    const deadlines = [heldUntil, nextRun, outboxDeadline];
+    ports.scheduler.wakeAt(nextAlarm(deadlines, hasFailed, ports.clock.now()));
+  };
 
   // The alarm goes first, so that a kill during the send leaves one behind.
-  step(() =>
-    ports.scheduler.wakeAt(nextAlarm(deadlines, hasFailed, ports.clock.now())),
+  step(() => arm(plan?.deadline));
+  const sending = step(
+    () => plan?.next && outbox.send(plan.next).then(onResult),
   );
-  step(() => plan?.next && outbox.send(plan.next).then(onResult));
 
-  // An event still in the inbox may need what would be forgotten.
-  if (heldUntil === null && !hasFailed) {
+  if (hasFailed) {
+    // The alarm may be what failed, or the send that it was to time out.
+    step(() => arm(plan?.next && !sending ? null : plan?.deadline));
+  } else if (heldUntil === null) {
+    // Not before: an event in the inbox may need what is forgotten.
     step(() => seen.forgetOld());
   }
 }
 
-function nextAlarm(deadlines: number[], hasFailed: boolean, now: number) {
+function nextAlarm(deadlines: Deadline[], hasFailed: boolean, now: number) {
+  const instants = deadlines.filter(deadline => typeof deadline === 'number');
   // What failed is still overdue, and would wake the phone without a pause.
   const times = hasFailed
-    ? [...deadlines.filter(deadline => deadline > now), now + RECOVERY_DELAY]
-    : deadlines;
+    ? [...instants.filter(instant => instant > now), now + RECOVERY_DELAY]
+    : instants;
   return times.length > 0 ? Math.min(...times) : null;
 }

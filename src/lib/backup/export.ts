@@ -1,3 +1,4 @@
+import {arrange} from '../categories/groups';
 import type {Core} from '../core';
 import {dateOf, toIso, toLocal} from '../time/localTime';
 import {type Backup, BACKUP_FORMAT, BACKUP_VERSION} from './schema';
@@ -13,8 +14,9 @@ export function exportBackup({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt: toIso(clock.now()),
-    rules: rules.items,
-    schedules: schedules.items,
+    // If the categories were set aside, import would refuse items that name them.
+    rules: arrange(rules.items, rules.categories),
+    schedules: arrange(schedules.items, schedules.categories),
     categories: [...rules.categories, ...schedules.categories],
     settings: {prefix, prefixEnabled, allowRoaming},
   };

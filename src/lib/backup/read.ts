@@ -31,8 +31,7 @@ export async function readBackup(file: PickedFile): Promise<Reading> {
   if ((file.size ?? 0) > SIZE_LIMIT) {
     return refuse('fileTooLarge');
   }
-  // Trimming also drops a byte-order mark.
-  const text = (await file.read()).trim();
+  const text = await file.read();
   if (text.length > SIZE_LIMIT) {
     return refuse('fileTooLarge');
   }
@@ -42,10 +41,9 @@ export async function readBackup(file: PickedFile): Promise<Reading> {
   }
   const parsed = v.safeParse(
     v.pipe(v.string(), v.parseJson(), backupSchema),
-    text,
-    {
-      abortEarly: true,
-    },
+    // Trimming also drops a byte-order mark.
+    text.trim(),
+    {abortEarly: true},
   );
   return parsed.success ? checkIds(parsed.output) : refuseFor(parsed.issues[0]);
 }

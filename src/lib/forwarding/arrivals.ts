@@ -1,21 +1,18 @@
 import type {NotificationEvent, SmsEvent} from '../ports';
 import {bareSender, type Message} from '../rules/message';
-import {isBlank} from '../text/normalise';
+import {isBlank, tidy} from '../text/normalise';
 
 /** A message as the phone received it. */
 export interface Arrival extends Message {
+  /** The same each time its event is read, so no notification is doubled. */
+  id: string;
   receivedAt: number;
   redacted: boolean;
 }
 
-export function arrivalsInSms({
-  from,
-  body,
-  stamp,
-  receivedAt,
-}: SmsEvent): Arrival[] {
-  const sender = bareSender('sms', from || '?');
-  return [{channel: 'sms', sender, body, stamp, receivedAt, redacted: false}];
+export function arrivalsInSms({from, ...event}: SmsEvent): Arrival[] {
+  const sender = bareSender('sms', tidy(from) || '?');
+  return [{...event, channel: 'sms', sender, redacted: false}];
 }
 
 export function arrivalsInNotification(event: NotificationEvent): Arrival[] {
@@ -34,9 +31,10 @@ export function arrivalsInNotification(event: NotificationEvent): Arrival[] {
       : [{sender: title, text: event.text, stamp: null}];
   return entries
     .filter(({text}) => !isBlank(text))
-    .map(({sender, text, stamp}) => ({
+    .map(({sender, text, stamp}, index) => ({
+      id: `${event.id}/${index}`,
       channel: 'rcs',
-      sender: bareSender('rcs', sender || title || '?'),
+      sender: bareSender('rcs', tidy(sender) || tidy(title) || '?'),
       body: text,
       stamp,
       receivedAt,

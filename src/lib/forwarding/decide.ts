@@ -56,7 +56,9 @@ export function decide(
   ) {
     return {reason: 'olderThanRule', rule, text: null, passedOver};
   }
-  if (includesNumber(sender.addresses, rule.targetNumber)) {
+  // Without Contacts, only the rule knows the number behind a chat's name.
+  const known = rule.matchType === 'contact' ? [rule.matchValue] : [];
+  if (includesNumber([...sender.addresses, ...known], rule.targetNumber)) {
     return {reason: 'loop', rule, text: null, passedOver};
   }
   const text = outgoingText(sender.label, body, settings);

@@ -1,9 +1,9 @@
 import type {Core} from '../core';
 import {failureOf, type ForwardRow, type Outcome} from '../history/schema';
+import {rowBasicsOf} from '../outbox/row';
 import type {ForwardEntry, Origin} from '../outbox/schema';
 import type {RoamingState} from '../ports';
 import {withoutSeparators} from '../text/phoneNumber';
-import {toIso} from '../time/localTime';
 import {isBarredByRoaming} from './decide';
 
 export const roamingNow = ({ports, reporter}: Core): RoamingState =>
@@ -33,22 +33,18 @@ export class ForwardOrigin implements Origin<ForwardEntry> {
     outcome: Outcome,
     retryIn: number | null,
   ): string {
-    const {ports, forwardLog, lastText, settings, notifier, reporter} =
+    const {steady, forwardLog, lastText, settings, notifier, reporter} =
       this.core;
-    const now = toIso(ports.clock.now());
     const error = failureOf(outcome);
     const unfailed = outcome === 'sent' ? 'sent' : 'skippedRoaming';
     const row: ForwardRow = {
-      id: entry.id,
-      at: entry.rowAt ?? now,
-      updatedAt: now,
-      tries: entry.tries,
+      ...rowBasicsOf(entry, steady),
       ...entry.facts,
       targetNumber: entry.to,
       result: error ? 'failed' : unfailed,
       error,
     };
-    forwardLog.record(row);
+    forwardLog[entry.rowAt ? 'update' : 'add'](row);
     lastText.noteOutcome(entry.id, outcome);
     if (settings.current.notifyOnForward) {
       notifier.forwardResult(row, retryIn);

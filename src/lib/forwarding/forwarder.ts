@@ -89,7 +89,7 @@ export class Forwarder {
     }
     const entry: ForwardEntry = {
       kind: 'forward',
-      id: this.core.ports.device.newId(),
+      id: arrival.id,
       to: verdict.rule.targetNumber,
       body: verdict.text,
       facts: factsOf(arrival, verdict.rule),

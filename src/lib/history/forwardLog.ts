@@ -20,13 +20,17 @@ export class ForwardLog {
     return [...this.cell.get()].reverse();
   }
 
-  /** A retry's row takes the place of the one before it. */
-  record(row: ForwardRow): void {
+  add(row: ForwardRow): void {
+    this.cell.set([...this.cell.get(), row].slice(-CAPACITY));
+  }
+
+  /** A row that was cleared or pushed out comes back only if there is room. */
+  update(row: ForwardRow): void {
     const rows = this.cell.get();
     this.cell.set(
       rows.some(old => old.id === row.id)
         ? rows.map(old => (old.id === row.id ? row : old))
-        : [...rows, row].slice(-CAPACITY),
+        : [row, ...rows].slice(-CAPACITY),
     );
   }
 

@@ -19,7 +19,7 @@ export interface SmsEvent extends FeedEvent {
   stamp: number;
 }
 
-export interface ChatEntry {
+interface ChatEntry {
   /** Empty when the entry names no author. */
   sender: string;
   text: string;

@@ -36,7 +36,7 @@ export async function lookUpSender(
   if (sender.name) {
     return {...sender, addresses: await contacts.numbersOf(sender.name)};
   }
-  return parseNumber(sender.label)
-    ? {...sender, name: await contacts.nameOf(sender.label)}
-    : sender;
+  const name =
+    parseNumber(sender.label) && (await contacts.nameOf(sender.label));
+  return {...sender, name: name && tidy(name)};
 }

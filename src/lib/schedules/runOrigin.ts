@@ -5,8 +5,9 @@ import {
   type Outcome,
   type SentRow,
 } from '../history/schema';
-import type {Origin, RunEntry} from '../outbox/schema';
 import {isRefusal} from '../outbox/policy';
+import {rowBasicsOf} from '../outbox/row';
+import type {Origin, RunEntry} from '../outbox/schema';
 import {withoutSeparators} from '../text/phoneNumber';
 import {toIso} from '../time/localTime';
 import type {Schedule} from './schema';
@@ -39,26 +40,19 @@ export class RunOrigin implements Origin<RunEntry> {
   }
 
   writeRow(entry: RunEntry, error: Failure | null): SentRow {
-    const {ports, steady, sentLog} = this.core;
-    const now = toIso(ports.clock.now());
-    const firstAt =
-      error === 'missed' ? toIso(steady.toInstant(entry.dueAt)) : now;
+    const {steady, sentLog} = this.core;
     const row: SentRow = {
-      id: entry.id,
-      at: entry.rowAt ?? firstAt,
-      updatedAt: now,
-      tries: entry.tries,
+      ...rowBasicsOf(entry, steady),
       ...entry.facts,
       recipientNumber: entry.to,
       body: entry.body,
       result: error ? 'failed' : 'sent',
       error,
     };
-    if (entry.rowAt) {
-      sentLog.update(row);
-    } else {
-      sentLog.add(row);
+    if (error === 'missed' && !entry.rowAt) {
+      row.at = toIso(steady.toInstant(entry.dueAt));
     }
+    sentLog[entry.rowAt ? 'update' : 'add'](row);
     return row;
   }
 

@@ -7,7 +7,10 @@ export type Writes = Map<string, string | null>;
 
 export const JOURNAL_KEY = 'activity/journal';
 
-export const journalSchema = v.record(v.string(), v.unknown());
+export const journalSchema = v.record(
+  v.pipe(v.string(), v.regex(/^(setup|activity)\//)),
+  v.unknown(),
+);
 
 /**
  * Makes several writes all or nothing, on storage that can only write one key

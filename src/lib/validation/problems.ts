@@ -40,7 +40,7 @@ export function problemOf(issue: v.BaseIssue<unknown>): Problem {
     ? {code: 'notRecord'}
     : {
         code: WRONG_TYPE[issue.type] ?? 'notChoice',
-        expected: issue.expected ?? '',
+        expected: issue.expected?.match(/"\w+"/g)?.join(', '),
       };
 }
 
