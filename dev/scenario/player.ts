@@ -18,6 +18,14 @@ function parseDuration(text: string): number {
   return duration;
 }
 
+function parseInstant(text: string): number {
+  const instant = Date.parse(text);
+  if (Number.isNaN(instant)) {
+    throw new Error(`"${text}" is not an instant such as 2027-01-11T08:00:00Z`);
+  }
+  return instant;
+}
+
 /** Does to a virtual phone what a scenario's steps say. */
 export class Player {
   readonly phone: VirtualPhone;
@@ -31,7 +39,7 @@ export class Player {
       contacts = [],
     } = scenario;
     this.phone = new VirtualPhone(
-      newPhoneState({clockOffset: Date.parse(start), zone, contacts}),
+      newPhoneState({clockOffset: parseInstant(start), zone, contacts}),
     );
     this.refusedSchedules = applySetUp(this.phone.app, scenario);
   }
@@ -71,17 +79,21 @@ export class Player {
     const {phone} = this;
     if ('sms' in step) {
       const {from, body, stamp} = step.sms;
-      await phone.receiveSms(from, body, stamp ? Date.parse(stamp) : undefined);
+      await phone.receiveSms(
+        from,
+        body,
+        stamp ? parseInstant(stamp) : undefined,
+      );
     } else if ('chat' in step) {
       const messages = (step.chat.messages ?? []).map(
         ({sender, text, stamp, fromSelf = false}) => ({
           sender: sender ?? '',
           text,
-          stamp: Date.parse(stamp),
+          stamp: parseInstant(stamp),
           fromSelf,
         }),
       );
-      await phone.postChat({...step.chat, messages});
+      await phone.postChat({title: '', text: '', ...step.chat, messages});
     } else if ('wait' in step) {
       await phone.wait(parseDuration(step.wait));
     } else if ('off' in step) {
@@ -93,11 +105,19 @@ export class Player {
       phone.diesAfterNextSend = true;
     } else if ('phone' in step) {
       this.change(step.phone);
-    } else if ('settings' in step) {
-      phone.app.settings.update(step.settings);
+    } else {
+      await this.actAsOwner(step);
+      // Opening the app wakes it, which matters if its process had died.
+      await phone.wake();
+    }
+  }
+
+  private async actAsOwner(step: Step): Promise<void> {
+    const {settings, rules, schedules} = this.phone.app;
+    if ('settings' in step) {
+      settings.update(step.settings);
     } else if ('toggle' in step) {
       const {id, enabled} = step.toggle;
-      const {rules, schedules} = phone.app;
       (rules.find(id) ? rules : schedules).setEnabled(id, enabled);
     } else if ('import' in step) {
       await this.importFile(step.import.text, step.import.mode);
@@ -120,7 +140,7 @@ export class Player {
       this.phone.setZone(zone);
     }
     if (clock) {
-      this.phone.setClock(Date.parse(clock));
+      this.phone.setClock(parseInstant(clock));
     }
   }
 

@@ -39,7 +39,7 @@ interface ListedMessage {
 
 export type Step =
   | {sms: {from: string; body: string; stamp?: string}}
-  | {chat: Omit<Chat, 'messages'> & {messages?: ListedMessage[]}}
+  | {chat: Partial<Omit<Chat, 'messages'>> & {messages?: ListedMessage[]}}
   | {wait: string}
   | {off: string}
   | {restart: 'now' | 'after next send'}
