@@ -21,7 +21,7 @@ export default defineConfig({
   },
   // The development server, since React only warns of mistakes in that mode.
   webServer: {
-    command: `npm run dev -- --port ${port} --strictPort`,
+    command: `npm run dev -- --port ${port} --strictPort --bypass-lock`,
     cwd: '..',
     port,
     timeout: 120_000,

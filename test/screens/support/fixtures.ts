@@ -1,0 +1,19 @@
+import {test as base, expect} from '@playwright/test';
+
+import {Driver} from './driver';
+
+/** Every test also fails on an error in the browser's console. */
+export const test = base.extend({
+  ui: async ({page}, provide) => {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error.stack));
+    page.on(
+      'console',
+      message => message.type() === 'error' && errors.push(message.text()),
+    );
+    await provide(new Driver(page));
+    expect(errors).toEqual([]);
+  },
+});
+
+export {expect};
