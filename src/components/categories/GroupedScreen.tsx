@@ -54,7 +54,11 @@ export const GroupedScreen = observer(
       </EmptyState>
     );
     const hint =
-      items.length > 1 ? <View style={styles.hint}><FieldMessage hint={t(`${kind}s.orderHint`)} /></View> : null;
+      items.length > 1 ? (
+        <View style={styles.hint}>
+          <FieldMessage hint={t(`${kind}s.orderHint`)} />
+        </View>
+      ) : null;
     return (
       <Screen
         title={t(`tabs.${tab}`)}
