@@ -1,3 +1,5 @@
+import './browser/noIdleWait';
+
 import {createRoot} from 'react-dom/client';
 
 import {createServices} from '@recado/lib/services';

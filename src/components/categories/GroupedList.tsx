@@ -4,6 +4,7 @@ import {
   type ReactElement,
   useCallback,
   useMemo,
+  useState,
 } from 'react';
 import {StyleSheet} from 'react-native';
 import DraggableFlatList, {
@@ -23,6 +24,9 @@ import type {ItemRowProps} from './ItemCard';
 /** Below this a touch scrolls the list. */
 const DRAG_THRESHOLD = 20;
 
+/** A lifted row must stay mounted while the list scrolls away from its place. */
+const DRAG_WINDOW = {windowSize: 41};
+
 const keyOf = (row: {key: string}) => row.key;
 
 interface Props<Item extends GroupedItem> {
@@ -36,6 +40,7 @@ interface Props<Item extends GroupedItem> {
 export const GroupedList = observer(
   <Item extends GroupedItem>({store, ItemRow, header, footer}: Props<Item>) => {
     const attempt = useAttempt();
+    const [isDragging, setDragging] = useState(false);
     const {items, categories} = store;
     const rows = useMemo(() => toRows(items, categories), [items, categories]);
 
@@ -81,10 +86,13 @@ export const GroupedList = observer(
     return (
       <DraggableFlatList
         {...LIST_WINDOW}
+        {...(isDragging && DRAG_WINDOW)}
         data={rows}
         keyExtractor={keyOf}
         renderItem={renderRow}
+        onDragBegin={() => setDragging(true)}
         onDragEnd={({from, to}) => {
+          setDragging(false);
           const row = rows[from];
           if (row?.type === 'item' && to !== from) {
             moveBy(row.item.id, to - from);
