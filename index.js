@@ -6,7 +6,10 @@ import {createEnginePorts} from '@recado/native/enginePorts';
 import {name, sourceUrl} from './app.json';
 
 const engine = createEngine(
-  createEnginePorts(error => engine.reporter.error(error)),
+  createEnginePorts(error => {
+    engine.reporter.error(error);
+    engine.notifier.messageDamaged();
+  }),
 );
 
 const handleError = ErrorUtils.getGlobalHandler();

@@ -10,7 +10,11 @@ const [COMPONENT] = captures(
 /** Runs index.js and the real adapters, between a mock engine and a mock phone. */
 function start() {
   jest.resetModules();
-  const engine = {wake: jest.fn(), reporter: {error: jest.fn()}};
+  const engine = {
+    wake: jest.fn(),
+    reporter: {error: jest.fn()},
+    notifier: {messageDamaged: jest.fn()},
+  };
   const createEngine = jest.fn(() => engine);
   const createServices = jest.fn(() => 'services');
   const createMMKV = jest.fn(() => ({
@@ -105,13 +109,14 @@ test('an uncaught error is recorded before it ends the process', () => {
   expect(defaultHandler).toHaveBeenCalledWith(error, true);
 });
 
-test('a damaged inbox file is recorded', async () => {
+test('a damaged inbox file is recorded and notified', async () => {
   const {engine, modules, ports} = start();
   modules.RecadoInbox.pending.mockResolvedValue([{id: 'a', json: ''}]);
 
   await ports.smsFeed.pending();
 
   expect(engine.reporter.error).toHaveBeenCalledTimes(1);
+  expect(engine.notifier.messageDamaged).toHaveBeenCalledTimes(1);
 });
 
 test('each storage area is a file of its own that survives a bad checksum', () => {

@@ -80,6 +80,13 @@ export class Notifier {
     }));
   }
 
+  messageDamaged(): void {
+    this.post('messageDamaged', 'forwarded', t => ({
+      title: t('notify.messageDamaged'),
+      text: t('notify.findMessage'),
+    }));
+  }
+
   private post(
     id: string,
     kind: HistoryKind,
