@@ -42,6 +42,11 @@ body > div {
   contain: paint;
 }
 
+/* Or the browser scrolls a sheet's box to reach the focus while it slides in. */
+[role='dialog'] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 #status-bar {
   position: fixed;
   top: var(--top);

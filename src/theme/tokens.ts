@@ -8,7 +8,13 @@ export const radius = {
   round: 999,
 } as const;
 
-export const size = {touch: 48, icon: 24, smallIcon: 16, content: 640} as const;
+export const size = {
+  touch: 48,
+  icon: 24,
+  smallIcon: 16,
+  footer: 72,
+  content: 640,
+} as const;
 
 /** Android finds a font by its file name, so each weight is a family. */
 export const fonts = {

@@ -44,13 +44,13 @@ export const GroupedScreen = observer(
     const {t} = useTranslation();
     const [showsCategories, setShowsCategories] = useState(false);
     const {kind, items} = list.store;
-    const createLabel = t(`${kind}s.create`);
+
     const emptyState = (
       <EmptyState
         icon={TAB_ICONS[tab]}
         title={t(`${kind}s.emptyTitle`)}
         text={t(`${kind}s.emptyText`)}>
-        <Button icon="add" label={createLabel} onPress={onCreate} />
+        <Button icon="add" label={t(`${kind}s.create`)} onPress={onCreate} />
       </EmptyState>
     );
     const hint =
@@ -76,7 +76,7 @@ export const GroupedScreen = observer(
           {...list}
           footer={items.length === 0 ? emptyState : hint}
         />
-        {items.length > 0 && <Fab label={createLabel} onPress={onCreate} />}
+        <Fab label={t(`${kind}Editor.newTitle`)} onPress={onCreate} />
         {showsCategories && (
           <CategoriesSheet
             store={list.store}

@@ -51,6 +51,7 @@ export const ContactSheet = observer(({onPick, onClose}: Props) => {
     <Sheet isTall title={t('contacts.title')} onClose={onClose}>
       <TextField
         label={t('contacts.search')}
+        placeholder={t('contacts.searchHint')}
         inputMode="search"
         autoCorrect={false}
         value={query}

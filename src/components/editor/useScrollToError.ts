@@ -3,7 +3,7 @@ import type {View} from 'react-native';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 
 /** Room above an error for the field that it is about. */
-const FIELD_ROOM = 180;
+const FIELD_ROOM = 240;
 
 export function useScrollToError() {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);

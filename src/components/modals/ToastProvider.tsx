@@ -7,8 +7,8 @@ import {makeStyles, radius, size, space} from '@recado/theme';
 
 import {Text} from '../common/atoms';
 
-/** Clears the tab bar and the floating button. */
-const LIFT = 160;
+/** Clears the tab bar. */
+const LIFT = 94;
 
 const readingTime = (text: string) => 2500 + 50 * text.length;
 
@@ -32,6 +32,7 @@ export function ToastProvider({children}: {children: ReactNode}) {
     <ToastContext value={show}>
       {children}
       <View
+        collapsable={false}
         role="status"
         aria-live="polite"
         style={[styles.region, {bottom: insets.bottom + LIFT}]}>

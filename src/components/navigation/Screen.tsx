@@ -3,7 +3,8 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactNode, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
+import {SafeAreaView, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {makeStyles, size, space} from '@recado/theme';
 
@@ -14,7 +15,7 @@ interface Props {
   hasBack?: boolean;
   leading?: ReactNode;
   actions?: ReactNode;
-  /** Buttons that stay at the bottom. */
+  /** Buttons that stay at the bottom, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -31,6 +32,7 @@ export function Screen({
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <SafeAreaView
@@ -55,7 +57,11 @@ export function Screen({
           {actions}
         </Row>
         {children}
-        {footer ? <Row style={styles.footer}>{footer}</Row> : null}
+        {footer ? (
+          <KeyboardStickyView offset={{opened: insets.bottom}}>
+            <Row style={styles.footer}>{footer}</Row>
+          </KeyboardStickyView>
+        ) : null}
       </View>
     </SafeAreaView>
   );
@@ -66,5 +72,10 @@ const useStyles = makeStyles(colors => ({
   column: {flex: 1, width: '100%', maxWidth: size.content, alignSelf: 'center'},
   header: {minHeight: 64, padding: space.s},
   title: {paddingLeft: space.m},
-  footer: {paddingHorizontal: space.l, paddingVertical: space.m},
+  footer: {
+    minHeight: size.footer,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    backgroundColor: colors.page,
+  },
 }));

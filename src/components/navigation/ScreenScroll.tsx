@@ -10,7 +10,7 @@ export function ScreenScroll(
 ) {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={size.touch}
+      bottomOffset={size.footer + size.touch}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
       contentContainerStyle={styles.content}

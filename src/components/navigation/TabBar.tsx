@@ -12,7 +12,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      <View role="tablist" style={styles.tabs}>
+      <View collapsable={false} role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
           const isSelected = index === state.index;
@@ -31,7 +31,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
                 />
               </View>
               <Text
-                variant={isSelected ? 'tag' : 'caption'}
+                variant="tag"
                 color={isSelected ? 'text' : 'muted'}
                 numberOfLines={1}
                 adjustsFontSizeToFit>
@@ -48,7 +48,14 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
 const useStyles = makeStyles(colors => ({
   bar: {alignItems: 'center', backgroundColor: colors.card},
   tabs: {flexDirection: 'row', width: '100%', maxWidth: size.content},
-  tab: {flex: 1, alignItems: 'center', gap: space.xs, paddingVertical: 10},
+  // A long label takes room from its neighbours.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: 10,
+  },
   pill: {
     paddingHorizontal: 18,
     paddingVertical: space.xs,

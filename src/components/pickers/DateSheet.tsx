@@ -63,5 +63,5 @@ export const DateSheet = observer(
 
 const styles = StyleSheet.create({
   // Six weeks, from edge to edge so that each day is as wide as it can be.
-  calendar: {height: 424, marginHorizontal: -space.l},
+  calendar: {height: 440, marginHorizontal: -space.l},
 });

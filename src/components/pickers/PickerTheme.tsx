@@ -9,7 +9,7 @@ import {
 } from 'react-native-paper';
 import {en, pt, registerTranslation} from 'react-native-paper-dates';
 
-import {fonts, type Theme, useTheme} from '@recado/theme';
+import {fonts, type Theme, typography, useTheme} from '@recado/theme';
 
 import type {IconName} from '../common/atoms';
 
@@ -33,11 +33,13 @@ const SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
 
 function toPaperTheme({scheme, colors}: Theme) {
   const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  const scale = configureFonts({
+    config: {fontFamily: fonts.regular, fontWeight: '400'},
+  });
   return {
     ...base,
-    fonts: configureFonts({
-      config: {fontFamily: fonts.regular, fontWeight: '400'},
-    }),
+    // The calendar writes its days in `bodySmall`.
+    fonts: {...scale, bodySmall: {...scale.bodySmall, ...typography.body}},
     colors: {
       ...base.colors,
       primary: colors.accent,
@@ -49,7 +51,7 @@ function toPaperTheme({scheme, colors}: Theme) {
       surface: colors.page,
       onSurface: colors.text,
       surfaceVariant: colors.raised,
-      onSurfaceVariant: colors.muted,
+      onSurfaceVariant: colors.text,
       outline: colors.outline,
       elevation: {...base.colors.elevation, level3: colors.page},
     },

@@ -80,5 +80,5 @@ export const EntrySheet = observer(
 
 const styles = StyleSheet.create({
   fact: {alignItems: 'flex-start'},
-  field: {minWidth: 96, maxWidth: '50%'},
+  field: {width: '36%'},
 });

@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {
   Button,
@@ -37,9 +38,9 @@ export const PermissionCard = observer(({name}: {name: PermissionName}) => {
     (status === 'denied' && name === 'notificationAccess');
   return (
     <Surface role="group" aria-label={title}>
-      <Row gap="m">
+      <Row gap="m" wrap style={styles.row}>
         <IconBadge icon={PERMISSION_ICONS[name]} />
-        <Column gap="xs" fill>
+        <Column gap="xs" style={styles.words}>
           <Column gap="none">
             <Text variant="strong">{title}</Text>
             <Text variant="caption" color="muted">
@@ -74,4 +75,10 @@ export const PermissionCard = observer(({name}: {name: PermissionName}) => {
       )}
     </Surface>
   );
+});
+
+// Where the words would be squeezed, the button drops below them.
+const styles = StyleSheet.create({
+  row: {justifyContent: 'flex-end'},
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 136},
 });

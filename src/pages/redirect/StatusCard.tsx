@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {
-  Column,
   Icon,
   Row,
   Surface,
@@ -13,7 +12,7 @@ import {
 import {useAttempt} from '@recado/components/modals';
 import {useServices} from '@recado/hooks/useServices';
 import {findBlocker} from '@recado/lib/phone/blocker';
-import {tones} from '@recado/theme';
+import {space, tones} from '@recado/theme';
 
 import {BlockerBanner} from './BlockerBanner';
 import {useLastTextLine} from './useLastTextLine';
@@ -40,15 +39,16 @@ export const StatusCard = observer(() => {
 
   return (
     <View>
-      <Surface tone={tone} style={blocker && styles.aboveBanner}>
-        <Row gap="m">
+      <Surface
+        tone={tone}
+        gap="none"
+        aria-live="polite"
+        style={[styles.card, blocker && styles.aboveBanner]}>
+        <Row>
           <Icon name={icon} color={ink} />
-          <Column gap="none" fill aria-live="polite">
-            <Text variant="strong" color={ink}>
-              {t(`status.${state}`)}
-            </Text>
-            <Text color={ink}>{lastTextLine}</Text>
-          </Column>
+          <Text variant="strong" color={ink} fill>
+            {t(`status.${state}`)}
+          </Text>
           <Switch
             label={t('status.switch')}
             isOn={isOn}
@@ -57,6 +57,7 @@ export const StatusCard = observer(() => {
             }
           />
         </Row>
+        <Text color={ink}>{lastTextLine}</Text>
       </Surface>
       {blocker && <BlockerBanner blocker={blocker} />}
     </View>
@@ -64,5 +65,6 @@ export const StatusCard = observer(() => {
 });
 
 const styles = StyleSheet.create({
+  card: {paddingTop: space.s},
   aboveBanner: {borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
 });

@@ -15,6 +15,7 @@ import {useDates} from '@recado/hooks/useDates';
 import type {Form} from '@recado/hooks/useForm';
 import type {ScheduleDraft} from '@recado/lib/schedules/schema';
 import {dateOf, timeOf} from '@recado/lib/time/localTime';
+import {space} from '@recado/theme';
 
 export const WhenSection = observer(({form}: {form: Form<ScheduleDraft>}) => {
   const {t} = useTranslation();
@@ -31,7 +32,7 @@ export const WhenSection = observer(({form}: {form: Form<ScheduleDraft>}) => {
 
   return (
     <Section title={t('scheduleEditor.when')}>
-      <Row wrap>
+      <Row wrap style={styles.fields}>
         <View style={styles.date}>
           <PickerField
             label={t('scheduleEditor.date')}
@@ -74,6 +75,7 @@ export const WhenSection = observer(({form}: {form: Form<ScheduleDraft>}) => {
 });
 
 const styles = StyleSheet.create({
+  fields: {alignItems: 'stretch', rowGap: space.s},
   date: {flexGrow: 1, flexBasis: 188},
   time: {flexGrow: 1, flexBasis: 132},
 });

@@ -27,6 +27,7 @@ const STORED = [
   ['privacy.stored.history', 'history'],
   ['privacy.stored.diagnostics', 'bug-report'],
   ['privacy.stored.damaged', 'report'],
+  ['privacy.stored.deleted', 'delete-outline'],
 ] as const;
 
 type Topic = (typeof USES | typeof STORED)[number][0];

@@ -22,7 +22,12 @@ function FieldError({error}: {error: string}) {
     }
   }, [shown]);
   return (
-    <View ref={ref} role="alert" aria-live="polite" style={styles.message}>
+    <View
+      ref={ref}
+      collapsable={false}
+      role="alert"
+      aria-live="polite"
+      style={styles.message}>
       <IconLabel icon="error-outline" variant="caption" color="onError">
         {error}
       </IconLabel>

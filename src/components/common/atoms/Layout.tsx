@@ -9,8 +9,17 @@ interface Props extends ViewProps {
 }
 
 export function Column({gap = 's', fill, style, ...props}: Props) {
-  const spacing = gap !== 'none' && {gap: space[gap]};
-  return <View {...props} style={[spacing, fill && styles.fill, style]} />;
+  // Two longhands, so that a style can override one of them.
+  const spacing = gap !== 'none' && {rowGap: space[gap], columnGap: space[gap]};
+  // Android drops a view that only lays out, and its meaning with it.
+  const isPlain = !props.role && !props['aria-live'];
+  return (
+    <View
+      collapsable={isPlain}
+      {...props}
+      style={[spacing, fill && styles.fill, style]}
+    />
+  );
 }
 
 export function Row({wrap, style, ...props}: Props & {wrap?: boolean}) {

@@ -33,7 +33,7 @@ export function PickerField({
 }: Props) {
   const field = useFieldStyles();
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.field}>
       <Touchable
         label={`${label}, ${value ?? placeholder}`}
         onPress={onPress}
@@ -54,6 +54,8 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  box: {paddingRight: space.m},
+  // Fields that stand side by side are equally tall.
+  field: {flexGrow: 1},
+  box: {flexGrow: 1, paddingRight: space.m},
   content: {paddingRight: space.xs},
 });

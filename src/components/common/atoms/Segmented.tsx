@@ -22,7 +22,11 @@ export function Segmented<Value extends string>({
 }: Props<Value>) {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View
+      collapsable={false}
+      role="tablist"
+      aria-label={label}
+      style={styles.track}>
       {options.map(option => (
         <Touchable
           key={option}

@@ -16,7 +16,11 @@ interface GridProps {
 export function TileGrid({label, role = 'radiogroup', children}: GridProps) {
   const styles = useStyles();
   return (
-    <View role={role} aria-label={label} style={styles.grid}>
+    <View
+      collapsable={false}
+      role={role}
+      aria-label={label}
+      style={styles.grid}>
       {children}
     </View>
   );
