@@ -4,4 +4,5 @@ process.env.TZ = 'Pacific/Marquesas';
 module.exports = {
   testEnvironment: '<rootDir>/test/support/hermesLikeEnvironment.js',
   testMatch: ['<rootDir>/test/**/*.test.ts'],
+  transformIgnorePatterns: ['/node_modules/(?!@material/)'],
 };

@@ -15,7 +15,7 @@ function scaleText(scale) {
 }
 
 /** Resolves when nothing has moved for a few frames. */
-async function atRest() {
+export async function atRest() {
   await document.fonts.ready;
   const layout = () =>
     [...document.querySelectorAll('[role]')]

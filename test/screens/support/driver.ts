@@ -32,7 +32,9 @@ class Area {
   }
 
   fill(name, value) {
-    return this.get('textbox', name).fill(value);
+    return this.get('textbox', name)
+      .or(this.get('searchbox', name))
+      .fill(value);
   }
 }
 
@@ -69,26 +71,5 @@ export class Driver {
         ? {name: 'file.txt', mimeType: 'text/plain', buffer: file}
         : file,
     );
-  };
-
-  /** Holds a row, and drags it until it has passed the target. */
-  drag = async (row, target) => {
-    const {mouse} = this.page;
-    const from = await row.boundingBox();
-    const to = await target.boundingBox();
-    const distance =
-      to.y < from.y ? to.y - from.y : to.y + to.height - (from.y + from.height);
-    const x = from.x + from.width / 2;
-    const y = from.y + from.height / 2;
-    await mouse.move(x, y);
-    await mouse.down();
-    await this.page.waitForTimeout(800);
-    const steps = Math.ceil(Math.abs(distance) / 8);
-    for (let step = 1; step <= steps; step++) {
-      await mouse.move(x, y + (distance * step) / steps);
-      await this.page.waitForTimeout(20);
-    }
-    await this.page.waitForTimeout(200);
-    await mouse.up();
   };
 }

@@ -1,5 +1,10 @@
+import {PERMISSIONS} from '../../../dev/phone/state';
 import {SAMPLE_CONTACTS} from '../../../dev/samples';
 import {Player} from '../../../dev/scenario/player';
+
+export const NOTHING_GRANTED = Object.fromEntries(
+  PERMISSIONS.map(name => [name, false]),
+);
 
 /**
  * Plays a scenario in Node, and returns the phone that it leaves as entries

@@ -1,15 +1,11 @@
 import {exportBackup} from '@recado/lib/backup/export';
 
-import {PERMISSIONS} from '../../../dev/phone/state';
 import {loadSampleSetUp} from '../../../dev/samples';
+import {sms} from '../../engine/support/steps';
+import {NOTHING_GRANTED} from './seed';
 
-const NOTHING_GRANTED = Object.fromEntries(
-  PERMISSIONS.map(name => [name, false]),
-);
 const LONG = 'Maria da Conceição Albuquerque de Vasconcelos';
 const UNBROKEN = 'Donaudampfschifffahrtsgesellschaftskapit';
-
-const sms = (from, body) => ({sms: {from, body}});
 
 /** A day and a half with the sample set-up. */
 const LIVED_IN = {
