@@ -1,5 +1,5 @@
+import {NOTHING_GRANTED} from './support/conditions';
 import {expect, test} from './support/fixtures';
-import {NOTHING_GRANTED} from './support/seed';
 
 const CARDS = [
   'SMS',

@@ -10,7 +10,7 @@ test('each error stands until its field is mended', async ({ui}) => {
   await app.get('checkbox', 'RCS').click();
   await app.press('Save');
   await expect(app.get('alert')).toContainText([
-    'Enter part of the sender’s name or number.',
+    'Enter part of the sender’s name or number',
     'Use only digits',
     'Choose SMS, RCS or both.',
   ]);

@@ -1,6 +1,12 @@
 import {resolveLanguage} from '@i18n/languages';
 import {translations} from '@i18n/translations';
 
+import {PERMISSIONS} from '../../../dev/phone/state';
+
+export const NOTHING_GRANTED = Object.fromEntries(
+  PERMISSIONS.map(name => [name, false]),
+);
+
 /** Scales type and leaves the rest, as Android's font size setting does. */
 function scaleText(scale) {
   for (const {style} of [...document.styleSheets].flatMap(sheet => [

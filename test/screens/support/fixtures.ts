@@ -1,6 +1,6 @@
 import {test as base, expect} from '@playwright/test';
 
-import {Driver} from './driver';
+import {drive} from '../../../dev/automation/driver';
 
 /** Every test also fails on an error in the browser's console. */
 export const test = base.extend({
@@ -11,7 +11,7 @@ export const test = base.extend({
       'console',
       message => message.type() === 'error' && errors.push(message.text()),
     );
-    await provide(new Driver(page));
+    await provide(drive(page));
     expect(errors).toEqual([]);
   },
 });

@@ -1,32 +1,12 @@
 import {exportBackup} from '@recado/lib/backup/export';
 
+import {LIVED_IN} from '../../../dev/automation/livedIn';
 import {loadSampleSetUp} from '../../../dev/samples';
 import {sms} from '../../engine/support/steps';
-import {NOTHING_GRANTED} from './seed';
+import {NOTHING_GRANTED} from './conditions';
 
 const LONG = 'Maria da Conceição Albuquerque de Vasconcelos';
 const UNBROKEN = 'Donaudampfschifffahrtsgesellschaftskapit';
-
-/** A day and a half with the sample set-up. */
-const LIVED_IN = {
-  start: '2027-01-11T18:10:00Z',
-  prepare: loadSampleSetUp,
-  steps: [
-    {chat: {title: 'Rui Costa', text: 'On my way'}},
-    {wait: '217m'},
-    {phone: {roaming: 'roaming'}},
-    sms('Bank', 'Code 1'),
-    {phone: {roaming: 'home'}},
-    {wait: '678m'},
-    sms('28849', 'Code 2'),
-    {wait: '324m'},
-    {phone: {network: 'no signal'}},
-    {chat: {title: 'Ana Ribeiro', text: 'Lunch?'}},
-    {wait: '3m'},
-    {phone: {network: 'ok'}},
-    sms('Bank', 'Code 3'),
-  ],
-};
 
 const starting = text => new RegExp(`^${text.replace(/[()]/g, '\\$&')}`);
 
