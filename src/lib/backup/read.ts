@@ -9,7 +9,7 @@ import {
   type ProblemCode,
   problemOf,
 } from '../validation/problems';
-import {type Backup, backupSchema} from './schema';
+import {type Backup, BACKUP_VERSION, backupSchema} from './schema';
 
 const SIZE_LIMIT = 5 * 1024 * 1024;
 
@@ -58,7 +58,10 @@ function refuseFor(issue: v.BaseIssue<unknown>): Reading {
     case 'format':
       return refuse('notBackup', path);
     case 'version':
-      return refuse('otherVersion', path);
+      return refuse(
+        issue.input === String(BACKUP_VERSION) ? 'notNumber' : 'otherVersion',
+        path,
+      );
     default:
       return {backup: null, refusal: {...problemOf(issue), path}};
   }

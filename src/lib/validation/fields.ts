@@ -45,7 +45,9 @@ export const instant = v.pipe(
 
 export const localTime = v.pipe(
   v.string(),
-  v.transform(text => text.replace(/(T\d\d:\d\d):[0-5]\d(\.\d+)?$/, '$1')),
+  v.transform(text =>
+    text.replace(/[T ](\d\d:\d\d)(:[0-5]\d(\.\d+)?)?$/, 'T$1'),
+  ),
   v.check(isOnCalendar, problem('notLocalTime')),
 );
 
