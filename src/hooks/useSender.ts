@@ -8,12 +8,14 @@ import {useServices} from './useServices';
 
 /** The sender as forwarding would see it, once Contacts has answered. */
 export function useSender(channel: Channel, from: string): Sender {
-  const {forwarder} = useServices();
+  const {forwarder, phone} = useServices();
+  const isDenied = phone.lacks('contacts');
   const bare = bareSender(channel, from);
   const identified = useAsync(
     useCallback(
-      () => forwarder.identify(bareSender(channel, from)),
-      [forwarder, channel, from],
+      async () =>
+        isDenied ? null : forwarder.identify(bareSender(channel, from)),
+      [forwarder, isDenied, channel, from],
     ),
   );
   return identified?.label === bare.label ? identified : bare;

@@ -40,6 +40,21 @@ test('an entry leads to its rule, outlives it, and starts a new one', async ({
   await expect(modal.get('button', 'Open rule')).toBeHidden();
   await modal.press('New rule from this sender');
   await expect(app.get('textbox', 'Sender’s number')).toHaveValue(ANA);
+  await app.fill('Target number', '555 0100');
+  await app.press('Save');
+  await expect(ui.rules).toHaveText([/Number is \+12025550111/]);
+});
+
+test('a row gains its name once Contacts is granted', async ({ui}) => {
+  await ui.launch({
+    rules: [rule()],
+    steps: [{phone: {contactsPermission: false}}, sms(ANA, 'Hi')],
+  });
+  const row = ui.app.get('button', /SMS, Sent/);
+  await ui.app.tab('History');
+  await expect(row).toContainText(ANA);
+  await ui.panel.flip('Contacts');
+  await expect(row).toContainText('Ana Ribeiro');
 });
 
 test('rows stand under their day, and each segment is cleared alone', async ({

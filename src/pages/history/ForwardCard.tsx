@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 
 import {IconLabel, Text} from '@recado/components/common/atoms';
@@ -7,7 +7,7 @@ import type {ForwardRow} from '@recado/lib/history/schema';
 import {type CardProps, EntryCard} from './EntryCard';
 import {useForwardNames} from './useForwardNames';
 
-export const ForwardCard = memo(({row, onOpen}: CardProps<ForwardRow>) => {
+export const ForwardCard = observer(({row, onOpen}: CardProps<ForwardRow>) => {
   const {t} = useTranslation();
   const names = useForwardNames(row);
   const target = names.target ?? row.targetNumber;

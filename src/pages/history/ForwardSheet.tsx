@@ -24,6 +24,12 @@ export const ForwardSheet = observer(
       navigation.navigate('RuleEditor', params);
     };
 
+    // A new rule goes last, and only the list shows whether it will ever run.
+    const startRule = () => {
+      navigation.navigate('Tabs', {screen: 'Redirect'});
+      edit({preset: {matchType, matchValue: row.sender}});
+    };
+
     return (
       <EntrySheet
         row={row}
@@ -50,7 +56,7 @@ export const ForwardSheet = observer(
           tone="quiet"
           icon="add"
           label={t('history.ruleFromSender')}
-          onPress={() => edit({preset: {matchType, matchValue: row.sender}})}
+          onPress={startRule}
         />
       </EntrySheet>
     );

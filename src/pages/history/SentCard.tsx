@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 
 import {Text} from '@recado/components/common/atoms';
@@ -7,7 +7,7 @@ import type {SentRow} from '@recado/lib/history/schema';
 
 import {type CardProps, EntryCard} from './EntryCard';
 
-export const SentCard = memo(({row, onOpen}: CardProps<SentRow>) => {
+export const SentCard = observer(({row, onOpen}: CardProps<SentRow>) => {
   const {t} = useTranslation();
   const contactName = useContactName(row.recipientNumber);
   return (
