@@ -4,5 +4,6 @@ process.env.TZ = 'Pacific/Marquesas';
 module.exports = {
   testEnvironment: '<rootDir>/test/support/hermesLikeEnvironment.js',
   testMatch: ['<rootDir>/test/**/*.test.ts'],
+  testTimeout: 60_000,
   transformIgnorePatterns: ['/node_modules/(?!@material/)'],
 };

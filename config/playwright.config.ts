@@ -9,6 +9,7 @@ export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  workers: process.env.CI ? 2 : undefined,
   reporter: 'list',
   timeout: 90_000,
   expect: {timeout: 15_000},

@@ -125,7 +125,7 @@ test('each run happens once, when an independent calendar says', async () => {
     },
   );
   await fc.assert(property, {seed: 1, numRuns: 800});
-}, 60_000);
+});
 
 test('no journey doubles or skips a day of a daily text', async () => {
   const leg = fc.record({
@@ -152,4 +152,4 @@ test('no journey doubles or skips a day of a daily text', async () => {
     },
   );
   await fc.assert(property, {seed: 1, numRuns: 100});
-}, 60_000);
+});

@@ -32,44 +32,40 @@ async function* faultAtEachCall(fault, prepare, work) {
 }
 
 describe.each(Object.keys(FAULTS))('%s at each port call', fault => {
-  test.each(JOBS)(
-    'of $title doubles and loses nothing',
-    async job => {
-      const trials = faultAtEachCall(
-        fault,
-        () => start({schedules: job.schedules}, job.before),
-        ({take}) => take(job.steps, wait('1h')),
-      );
-      for await (const {phone, run, call} of trials) {
-        const outcome = await run();
-        const rows = results([...outcome.forwardLog, ...outcome.sentLog]);
-        const count = result => rows.filter(row => row === result).length;
-        const unexplained = outcome.sent.length - count('sent');
-        const {smsInbox, notificationInbox, notifications} = phone.state;
-        expect({
-          call,
-          rows: rows.map(row => (row === 'unconfirmed' ? 'sent' : row)),
-          sent: bodies(outcome),
-          rowsAreTrue: unexplained >= 0 && unexplained <= count('unconfirmed'),
-          inbox: [...smsInbox, ...notificationInbox],
-          notifiedOnce:
-            new Set(notifications.map(({id}) => id)).size <= rows.length,
-          stuck: outcome.schedules.filter(
-            ({status, nextRunAt}) => status === 'active' && !nextRunAt,
-          ),
-        }).toEqual({
-          call,
-          rows: job.rows,
-          sent: [...new Set(bodies(outcome))],
-          rowsAreTrue: true,
-          inbox: [],
-          notifiedOnce: true,
-          stuck: [],
-        });
-      }
-    },
-    30_000,
-  );
+  test.each(JOBS)('of $title doubles and loses nothing', async job => {
+    const trials = faultAtEachCall(
+      fault,
+      () => start({schedules: job.schedules}, job.before),
+      ({take}) => take(job.steps, wait('1h')),
+    );
+    for await (const {phone, run, call} of trials) {
+      const outcome = await run();
+      const rows = results([...outcome.forwardLog, ...outcome.sentLog]);
+      const count = result => rows.filter(row => row === result).length;
+      const unexplained = outcome.sent.length - count('sent');
+      const {smsInbox, notificationInbox, notifications} = phone.state;
+      expect({
+        call,
+        rows: rows.map(row => (row === 'unconfirmed' ? 'sent' : row)),
+        sent: bodies(outcome),
+        rowsAreTrue: unexplained >= 0 && unexplained <= count('unconfirmed'),
+        inbox: [...smsInbox, ...notificationInbox],
+        notifiedOnce:
+          new Set(notifications.map(({id}) => id)).size <= rows.length,
+        stuck: outcome.schedules.filter(
+          ({status, nextRunAt}) => status === 'active' && !nextRunAt,
+        ),
+      }).toEqual({
+        call,
+        rows: job.rows,
+        sent: [...new Set(bodies(outcome))],
+        rowsAreTrue: true,
+        inbox: [],
+        notifiedOnce: true,
+        stuck: [],
+      });
+    }
+  });
 
   test.each(['replace', 'merge'])(
     'of an import (%s) applies all or nothing',
@@ -88,6 +84,5 @@ describe.each(Object.keys(FAULTS))('%s at each port call', fault => {
       }
       expect([...seen].map(text => JSON.parse(text))).toEqual([nothing, all]);
     },
-    30_000,
   );
 });

@@ -118,35 +118,31 @@ function expectRowsToExplain(texts, rows) {
   );
 }
 
-test.each([1, 2])(
-  'a month of mixed traffic adds up (seed %i)',
-  async seed => {
-    const {phone, run, messages, rows, sizes} = await liveAMonth(seed);
-    const {sent, sentLog} = await run();
+test.each([1, 2])('a month of mixed traffic adds up (seed %i)', async seed => {
+  const {phone, run, messages, rows, sizes} = await liveAMonth(seed);
+  const {sent, sentLog} = await run();
 
-    expect(messages.length).toBeGreaterThan(500);
-    for (const outcome of ['sent', 'partial', 'unconfirmed', 'no signal']) {
-      expect(having(rows, outcome)).toBeGreaterThan(0);
-    }
-    for (const {name, number} of contacts) {
-      const theirs = messages.filter(message => message.name === name);
-      const theirRows = rows.filter(row => row.senderName === name);
-      const left = sent
-        .map(({body}) => body.replace(number, name))
-        .filter(text => text.startsWith(`From ${name}:`));
-      expect(theirRows.length).toBe(theirs.length);
-      expectRowsToExplain(left, theirRows);
-    }
-    expectRowsToExplain(
-      sent.filter(({body}) => body === 'Reminder'),
-      sentLog,
-    );
+  expect(messages.length).toBeGreaterThan(500);
+  for (const outcome of ['sent', 'partial', 'unconfirmed', 'no signal']) {
+    expect(having(rows, outcome)).toBeGreaterThan(0);
+  }
+  for (const {name, number} of contacts) {
+    const theirs = messages.filter(message => message.name === name);
+    const theirRows = rows.filter(row => row.senderName === name);
+    const left = sent
+      .map(({body}) => body.replace(number, name))
+      .filter(text => text.startsWith(`From ${name}:`));
+    expect(theirRows.length).toBe(theirs.length);
+    expectRowsToExplain(left, theirRows);
+  }
+  expectRowsToExplain(
+    sent.filter(({body}) => body === 'Reminder'),
+    sentLog,
+  );
 
-    expect(Math.max(...sizes)).toBeLessThan(60_000);
-    expect(Object.keys(dump(phone)).join()).not.toMatch(
-      /seen\/|journal|setAside/,
-    );
-    expect(dump(phone)['activity/outbox']).toBe('[]');
-  },
-  60_000,
-);
+  expect(Math.max(...sizes)).toBeLessThan(60_000);
+  expect(Object.keys(dump(phone)).join()).not.toMatch(
+    /seen\/|journal|setAside/,
+  );
+  expect(dump(phone)['activity/outbox']).toBe('[]');
+});

@@ -97,4 +97,4 @@ test('any valid set-up reaches another phone unchanged', async () => {
     },
   );
   await fc.assert(property, {seed: 1, numRuns: 120});
-}, 60_000);
+});
