@@ -1,11 +1,10 @@
 import {type ReactNode, useCallback, useEffect, useState} from 'react';
-import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {requiredContext} from '@recado/hooks/requiredContext';
 import {makeStyles, radius, size, space} from '@recado/theme';
 
-import {Text} from '../common/atoms';
+import {Column, Text} from '../common/atoms';
 
 /** Clears the tab bar. */
 const LIFT = 94;
@@ -31,8 +30,7 @@ export function ToastProvider({children}: {children: ReactNode}) {
   return (
     <ToastContext value={show}>
       {children}
-      <View
-        collapsable={false}
+      <Column
         role="status"
         aria-live="polite"
         style={[styles.region, {bottom: insets.bottom + LIFT}]}>
@@ -41,7 +39,7 @@ export function ToastProvider({children}: {children: ReactNode}) {
             {toast.text}
           </Text>
         )}
-      </View>
+      </Column>
     </ToastContext>
   );
 }

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {makeStyles, radius, size, space} from '@recado/theme';
 
-import {Icon, Text, Touchable} from '../common/atoms';
+import {Icon, Row, Text, Touchable} from '../common/atoms';
 import {TAB_ICONS, type TabRoutes} from './routes';
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
@@ -12,7 +12,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      <View collapsable={false} role="tablist" style={styles.tabs}>
+      <Row gap="none" role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
           const isSelected = index === state.index;
@@ -40,14 +40,14 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
             </Touchable>
           );
         })}
-      </View>
+      </Row>
     </View>
   );
 }
 
 const useStyles = makeStyles(colors => ({
   bar: {alignItems: 'center', backgroundColor: colors.card},
-  tabs: {flexDirection: 'row', width: '100%', maxWidth: size.content},
+  tabs: {alignItems: 'stretch', width: '100%', maxWidth: size.content},
   // A long label takes room from its neighbours.
   tab: {
     flexGrow: 1,

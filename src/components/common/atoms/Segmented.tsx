@@ -1,7 +1,6 @@
-import {View} from 'react-native';
-
 import {makeStyles, radius, space} from '@recado/theme';
 
+import {Row} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -22,11 +21,7 @@ export function Segmented<Value extends string>({
 }: Props<Value>) {
   const styles = useStyles();
   return (
-    <View
-      collapsable={false}
-      role="tablist"
-      aria-label={label}
-      style={styles.track}>
+    <Row gap="none" role="tablist" aria-label={label} style={styles.track}>
       {options.map(option => (
         <Touchable
           key={option}
@@ -43,13 +38,13 @@ export function Segmented<Value extends string>({
           </Text>
         </Touchable>
       ))}
-    </View>
+    </Row>
   );
 }
 
 const useStyles = makeStyles(colors => ({
   track: {
-    flexDirection: 'row',
+    alignItems: 'stretch',
     borderRadius: radius.card,
     backgroundColor: colors.raised,
   },

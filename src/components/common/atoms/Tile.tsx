@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 
 import {makeStyles, radius, space} from '@recado/theme';
 
 import {Icon, type IconName} from './Icon';
+import {Row} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -16,13 +16,9 @@ interface GridProps {
 export function TileGrid({label, role = 'radiogroup', children}: GridProps) {
   const styles = useStyles();
   return (
-    <View
-      collapsable={false}
-      role={role}
-      aria-label={label}
-      style={styles.grid}>
+    <Row wrap role={role} aria-label={label} style={styles.grid}>
       {children}
-    </View>
+    </Row>
   );
 }
 
@@ -70,7 +66,7 @@ export function Tile({
 }
 
 const useStyles = makeStyles(colors => ({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: space.s},
+  grid: {alignItems: 'stretch', rowGap: space.s},
   tile: {
     flexDirection: 'row',
     flexBasis: '30%',
